@@ -1,0 +1,5 @@
+/** Metro turns a font into an asset id. */
+declare module '*.ttf' {
+  const asset: number;
+  export default asset;
+}

@@ -1,0 +1,73 @@
+import { clamp } from '../pcm';
+import { FFT_SIZE } from './fft';
+import { BIN_COUNT, HOP } from './stft';
+
+export interface Box {
+  startSec: number;
+  endSec: number;
+  lowHz: number;
+  highHz: number;
+}
+
+export interface Cut extends Box {
+  attenuationDb: number;
+  enabled: boolean;
+}
+
+/** A region as the render sees it. */
+export interface CutShape {
+  box: Box;
+  /** The share of each bin that is removed at full time weight. */
+  binShares: Float64Array;
+}
+
+const TIME_RAMP_SEC = 0.01;
+const RAMPS_PER_OCTAVE = 12;
+/** The width of the Hann window's main lobe. A narrower box would leave most of a tone behind. */
+const MIN_BINS = 4;
+
+function taper(distance: number): number {
+  return 0.5 + 0.5 * Math.cos(Math.PI * clamp(distance, 0, 1));
+}
+
+function atLeast(from: number, to: number, size: number): [number, number] {
+  const centre = (from + to) / 2;
+  return to - from < size ? [centre - size / 2, centre + size / 2] : [from, to];
+}
+
+/** The box that is really processed: at least one hop long and one main lobe wide. */
+export function widenBox(box: Box, sampleRate: number): Box {
+  const [startSec, endSec] = atLeast(box.startSec, box.endSec, HOP / sampleRate);
+  const [lowHz, highHz] = atLeast(box.lowHz, box.highHz, (MIN_BINS * sampleRate) / FFT_SIZE);
+  return { startSec, endSec, lowHz, highHz };
+}
+
+export function shapeCut(cut: Cut, sampleRate: number): CutShape {
+  const box = widenBox(cut, sampleRate);
+  const depth = 1 - 10 ** (cut.attenuationDb / 20);
+  const binShares = new Float64Array(BIN_COUNT);
+  for (let bin = 0; bin < BIN_COUNT; bin++) {
+    const hz = (bin * sampleRate) / FFT_SIZE;
+    const octavesOutside = Math.log2(hz < box.lowHz ? box.lowHz / hz : hz / box.highHz);
+    binShares[bin] = depth * taper(RAMPS_PER_OCTAVE * octavesOutside);
+  }
+  return { box, binShares };
+}
+
+export function timeWeight({ box }: CutShape, seconds: number): number {
+  return taper(Math.max(box.startSec - seconds, seconds - box.endSec) / TIME_RAMP_SEC);
+}
+
+/** One minus the product of the cuts' gains, per bin. */
+export function removedShares(shapes: CutShape[], timeWeights: number[]): Float64Array {
+  const removed = new Float64Array(BIN_COUNT);
+  shapes.forEach(({ binShares }, index) => {
+    const weight = timeWeights[index];
+    if (weight === 0) return;
+    for (let bin = 0; bin < BIN_COUNT; bin++) {
+      const share = binShares[bin];
+      if (share !== 0) removed[bin] += (1 - removed[bin]) * weight * share;
+    }
+  });
+  return removed;
+}

@@ -1,0 +1,67 @@
+import { BIN_SLOT, FFT_SIZE, filterAndAdd, foldWindow, transform, type Spectrum } from './fft';
+
+/** Frame `m` is centred on sample `m * HOP`; bin `k` is centred on `k * sampleRate / FFT_SIZE` Hz. */
+export const HOP = 512;
+export const HALF_WINDOW = FFT_SIZE / 2;
+export const BIN_COUNT = HALF_WINDOW + 1;
+
+/** Periodic Hann. Used at analysis and at synthesis, its overlapped squares sum to 1.5. */
+const HANN = foldWindow((index) => 0.5 - 0.5 * Math.cos((2 * Math.PI * index) / FFT_SIZE));
+const ROUND_TRIP_SCALE = 1 / (1.5 * FFT_SIZE);
+
+/** One frame of one channel. Two real lanes share a complex FFT, as its real and imaginary parts. */
+export interface Lane {
+  input: Float32Array;
+  output: Float32Array;
+  frame: number;
+}
+
+interface FrameView {
+  samples: Float32Array;
+  /** Stores the samples back, if they are a copy. */
+  commit?: () => void;
+}
+
+/** The frame's samples: a view, or a zero-padded copy where the frame overhangs the signal. */
+function viewFrame(signal: Float32Array, frame: number): FrameView {
+  const start = frame * HOP - HALF_WINDOW;
+  const inside = signal.subarray(Math.max(0, start), start + FFT_SIZE);
+  if (inside.length === FFT_SIZE) return { samples: inside };
+  const samples = new Float32Array(FFT_SIZE);
+  const lead = Math.max(0, -start);
+  samples.set(inside, lead);
+  return { samples, commit: () => inside.set(samples.subarray(lead, lead + inside.length)) };
+}
+
+/** Whether the frame lies wholly inside a signal of this length. */
+export function isInside(frame: number, length: number): boolean {
+  return frame * HOP >= HALF_WINDOW && frame * HOP + HALF_WINDOW <= length;
+}
+
+/** The spectrum of `frame` plus i times that of the next frame. */
+export function analyseFramePair(signal: Float32Array, frame: number): Spectrum {
+  return transform(viewFrame(signal, frame).samples, viewFrame(signal, frame + 1).samples, HANN);
+}
+
+/** Lays per-bin gains out for `filterLanes`. Mirroring them keeps the two lanes apart. */
+export function toFilter(binGains: Float64Array): Float64Array {
+  const filter = new Float64Array(FFT_SIZE);
+  for (let bin = 0; bin < BIN_COUNT; bin++) {
+    if (binGains[bin] === 0) continue;
+    filter[BIN_SLOT[bin]] = filter[BIN_SLOT[(FFT_SIZE - bin) % FFT_SIZE]] = binGains[bin] * ROUND_TRIP_SCALE;
+  }
+  return filter;
+}
+
+/** Filters one or two lanes and overlap-adds each to its output. Lanes of one output must be `isInside`. */
+export function filterLanes(filter: Float64Array, first: Lane, second?: Lane): void {
+  const input = viewFrame(first.input, first.frame).samples;
+  const output = viewFrame(first.output, first.frame);
+  const otherInput = second ? viewFrame(second.input, second.frame).samples : input;
+  const otherOutput: FrameView = second
+    ? viewFrame(second.output, second.frame)
+    : { samples: new Float32Array(FFT_SIZE) };
+  filterAndAdd([input, otherInput], HANN, filter, [output.samples, otherOutput.samples]);
+  output.commit?.();
+  otherOutput.commit?.();
+}

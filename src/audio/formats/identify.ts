@@ -1,0 +1,58 @@
+import type { SourceFormat } from '../pcm';
+import { refuse, type ForeignFormat } from '../problems';
+import type { ByteReader } from './byteReader';
+import type { HeaderScanner } from './headerScanner';
+
+const WAV_SIGNATURES = ['RIFF', 'RIFX', 'RF64', 'BW64'];
+/** Photos share MP4's box structure, and must not be called unfinished recordings. */
+const IMAGE_BRANDS = ['heic', 'heix', 'mif1', 'avif'];
+const FOREIGN_SIGNATURES = new Map<string, ForeignFormat>([
+  ['fLaC', 'FLAC'],
+  ['OggS', 'Ogg'],
+  ['\x1aE\xdf\xa3', 'WebM'],
+  ['caff', 'CAF'],
+  ['#!AM', 'AMR'],
+  ['PK\x03\x04', 'ZIP'],
+  ['PK\x05\x06', 'ZIP'],
+]);
+
+/** The whole length of the ID3v2 tag at `at`, or 0. Its size field has seven bits to a byte. */
+function id3Length(window: ByteReader, at: number): number {
+  if (!window.tag(at).startsWith('ID3') || !window.has(at + 10)) return 0;
+  const size = [6, 7, 8, 9].reduce((sum, i) => sum * 128 + (window.u8(at + i) & 0x7f), 0);
+  const footer = window.u8(at + 5) & 0x10 ? 10 : 0;
+  return 10 + size + footer;
+}
+
+function ownFormat(window: ByteReader, at: number): SourceFormat | null {
+  const [first, second, third] = [0, 4, 8].map((field) => window.tag(at + field));
+  if (WAV_SIGNATURES.includes(first) && third === 'WAVE') return 'wav';
+  if (first === 'FORM' && (third === 'AIFF' || third === 'AIFC')) return 'aiff';
+  if (second === 'ftyp' && !IMAGE_BRANDS.includes(third)) return 'm4a';
+  return null;
+}
+
+function foreignFormat(window: ByteReader, at: number): ForeignFormat | undefined {
+  const sync = window.u16(at);
+  if ((sync & 0xfff6) === 0xfff0) return 'AAC';
+  // Layer III only: a UTF-16 text file's first two bytes would pass for Layer I.
+  if ((sync & 0xffe6) === 0xffe2) return 'MP3';
+  return FOREIGN_SIGNATURES.get(window.tag(at));
+}
+
+/** The format, by content alone, and where its header starts after any ID3 tags. */
+export async function identify(scanner: HeaderScanner): Promise<{ format: SourceFormat; start: number }> {
+  let found: { format: SourceFormat; start: number } | undefined;
+  await scanner.walk(0, 'big', (window, at, offset) => {
+    const tagLength = id3Length(window, at);
+    if (tagLength > 0) return offset + tagLength;
+    // Some taggers pad past the size that they declare. An MP4 box's size starts with zeros too.
+    if (offset > 0 && window.u8(at) === 0 && window.u8(at + 4) !== 0x66) return offset + 1;
+    const format = ownFormat(window, at);
+    const foreign = foreignFormat(window, at);
+    if (format) found = { format, start: offset };
+    else if (foreign) refuse({ kind: 'foreignFormat', format: foreign });
+    return null;
+  });
+  return found ?? refuse({ kind: 'unknownFormat' });
+}

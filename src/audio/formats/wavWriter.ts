@@ -1,0 +1,59 @@
+import { inRuns, type Pace } from '../pace';
+import { frameCount, type Pcm } from '../pcm';
+import { bytesOf, type Emit } from './bytes';
+import { WAV_TAG } from './wav';
+
+const FRAMES_PER_STEP = 16_384;
+
+const tag = (text: string): number[] => Array.from(text, (letter) => letter.charCodeAt(0));
+const u16 = (value: number): number[] => [value & 0xff, (value >> 8) & 0xff];
+const u32 = (value: number): number[] => [...u16(value), ...u16(value >>> 16)];
+const chunk = (id: string, body: number[]): number[] => [...tag(id), ...u32(body.length), ...body];
+
+function header(pcm: Pcm, formatTag: number, width: number): Uint8Array {
+  const blockAlign = width * pcm.channels.length;
+  const dataBytes = blockAlign * frameCount(pcm);
+  const format = [
+    ...u16(formatTag),
+    ...u16(pcm.channels.length),
+    ...u32(pcm.sampleRate),
+    ...u32(pcm.sampleRate * blockAlign),
+    ...u16(blockAlign),
+    ...u16(8 * width),
+  ];
+  // Any encoding but integer PCM must have an extension size and a `fact` chunk.
+  const chunks =
+    formatTag === WAV_TAG.pcm
+      ? chunk('fmt ', format)
+      : [...chunk('fmt ', [...format, ...u16(0)]), ...chunk('fact', u32(frameCount(pcm)))];
+  const body = [...tag('WAVE'), ...chunks, ...tag('data'), ...u32(dataBytes)];
+  return Uint8Array.from([...tag('RIFF'), ...u32(body.length + dataBytes), ...body]);
+}
+
+/** Unscaled 32-bit float. */
+export function writeFloatWav(pcm: Pcm, emit: Emit, pace: Pace): Promise<void> {
+  const step = pcm.channels.length;
+  emit(header(pcm, WAV_TAG.float, 4));
+  return inRuns(frameCount(pcm), FRAMES_PER_STEP, pace, (from, to) => {
+    const run = new Float32Array((to - from) * step);
+    pcm.channels.forEach((samples, channel) => {
+      for (let i = from, at = channel; i < to; i++, at += step) run[at] = samples[i];
+    });
+    emit(bytesOf(run));
+  });
+}
+
+/** 16-bit PCM, which every phone plays. `gainDb` must bring the peak below full scale. */
+export function writeInt16Wav(pcm: Pcm, gainDb: number, emit: Emit, pace: Pace): Promise<void> {
+  const step = pcm.channels.length;
+  const scale = 32_768 * 10 ** (gainDb / 20);
+  emit(header(pcm, WAV_TAG.pcm, 2));
+  return inRuns(frameCount(pcm), FRAMES_PER_STEP, pace, (from, to) => {
+    const run = new Int16Array((to - from) * step);
+    pcm.channels.forEach((samples, channel) => {
+      // The store truncates and wraps, so adding one whole wrap and a half rounds without a call.
+      for (let i = from, at = channel; i < to; i++, at += step) run[at] = samples[i] * scale + 65_536.5;
+    });
+    emit(bytesOf(run));
+  });
+}

@@ -1,0 +1,36 @@
+export type ForeignFormat = 'MP3' | 'AAC' | 'FLAC' | 'Ogg' | 'WebM' | 'CAF' | 'AMR' | 'ZIP';
+export type Container = 'WAV' | 'AIFF';
+
+/** Why a file cannot be opened. `messages.ts` puts each into words. */
+export type Problem =
+  | { kind: 'empty' }
+  | { kind: 'unreadable' }
+  | { kind: 'foreignFormat'; format: ForeignFormat }
+  | { kind: 'unknownFormat' }
+  | { kind: 'unsupportedEncoding'; container: Container; encoding: string }
+  | { kind: 'noFormatChunk'; container: Container }
+  | { kind: 'badFormatChunk'; container: Container }
+  | { kind: 'unfinishedM4a' }
+  | { kind: 'undecodableM4a' }
+  | { kind: 'noAudio' }
+  | { kind: 'invalidSamples' }
+  | { kind: 'channels'; channels: number }
+  | { kind: 'sampleRate'; sampleRate: number }
+  | { kind: 'duration'; frames: number; sampleRate: number }
+  | { kind: 'frames'; frames: number; sampleRate: number }
+  | { kind: 'size'; bytes: number; limitBytes: number }
+  | { kind: 'projectField'; field: string };
+
+/** The only error that import throws on account of a file. */
+export class Refusal extends Error {
+  readonly problems: readonly Problem[];
+
+  constructor(problems: readonly Problem[], cause?: unknown) {
+    super(problems.map(({ kind }) => kind).join(', '), { cause });
+    this.problems = problems;
+  }
+}
+
+export function refuse(...problems: Problem[]): never {
+  throw new Refusal(problems);
+}

@@ -1,0 +1,87 @@
+import fontkit from '@pdf-lib/fontkit';
+import { PDFDocument } from 'pdf-lib';
+
+import type { Pace } from '@/src/audio/pace';
+import type { Project, Region, RenderInfo } from '@/src/project/model';
+import {
+  APP_NAME,
+  hzRangeText,
+  LIMITS_TEXT,
+  overFullScaleText,
+  peakFacts,
+  safetyGainText,
+  signedText,
+  sourceFacts,
+  timeRangeText,
+} from '@/src/project/wording';
+import { PdfFlow } from './pdfFlow';
+
+export interface ProofContent {
+  project: Project;
+  render: RenderInfo;
+  /** JPEG, which pdf-lib embeds as it is. It would decode and recompress a PNG, for seconds on a phone. */
+  images: { before: Uint8Array; after: Uint8Array };
+  /** A TrueType font with Latin, Greek and Cyrillic. */
+  font: Uint8Array;
+}
+
+const FACT_COLUMNS = [0.24, 0.76];
+const REGION_COLUMNS = [0.38, 0.19, 0.24, 0.1, 0.09];
+/** Substituted glyphs would lose their characters when text is copied out of the PDF. */
+const NO_SUBSTITUTIONS = { calt: false, liga: false, ccmp: false };
+
+function regionCells(region: Region): string[] {
+  const depth = `${signedText(region.attenuationDb, 0)} dB`;
+  return [region.name, timeRangeText(region), hzRangeText(region), depth, region.enabled ? 'On' : 'Off'];
+}
+
+export async function proofPdf(
+  { project, render, images, font }: ProofContent,
+  pace: Pace,
+): Promise<Uint8Array> {
+  const document = await PDFDocument.create({ updateMetadata: false });
+  document.setTitle(project.name);
+  document.setCreator(APP_NAME);
+  document.registerFontkit(fontkit);
+  const face = fontkit.create(font);
+  const embedded = await document.embedFont(font, { subset: true, features: NO_SUBSTITUTIONS });
+  const flow = new PdfFlow(document, embedded, (codePoint) => face.hasGlyphForCodePoint(codePoint));
+  const table = async (rows: string[][], shares: number[], done: number): Promise<void> => {
+    for (const row of rows) {
+      flow.row(row, shares);
+      await pace.step(done);
+    }
+  };
+
+  flow.paragraph(project.name, 'title');
+  flow.paragraph(`${APP_NAME} · rendered ${render.renderedAt.slice(0, 16).replace('T', ' ')} UTC`, 'muted');
+  flow.heading('Source');
+  await table(sourceFacts(project), FACT_COLUMNS, 0.2);
+
+  flow.heading('Regions');
+  if (project.regions.length === 0) flow.paragraph('None. Processed is the source, and Removed is silence.');
+  else flow.row(['Name', 'Time', 'Frequency', 'Depth', 'State'], REGION_COLUMNS, 'muted');
+  await table(project.regions.map(regionCells), REGION_COLUMNS, 0.4);
+
+  flow.heading('Peaks');
+  await table(
+    [...peakFacts(render.peakDbfs), ['Playback', safetyGainText(render.safetyGainDb)]],
+    FACT_COLUMNS,
+    0.5,
+  );
+  const warning = overFullScaleText(render);
+  if (warning) flow.paragraph(warning);
+
+  // Copied, because pdf-lib reads a JPEG from the start of its buffer, whatever the view's offset.
+  flow.figure('Before (channel 1)', await document.embedJpg(images.before.slice()));
+  flow.figure('After (channel 1, same dB scale)', await document.embedJpg(images.after.slice()));
+  for (const { heading, paragraphs } of LIMITS_TEXT) {
+    flow.heading(heading);
+    await table(
+      paragraphs.map((text) => [text]),
+      [1],
+      0.8,
+    );
+  }
+  return document.save({ useObjectStreams: false, objectsPerTick: Infinity });
+}

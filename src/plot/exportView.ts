@@ -1,0 +1,19 @@
+import type { Spectrogram } from '@/src/audio/dsp/spectrogram';
+import type { Pace } from '@/src/audio/pace';
+import type { Bounds } from '@/src/project/regions';
+import { plotRect, WHOLE_VIEW, type Axes, type Size } from './axes';
+import { rasterize, type Raster } from './raster';
+
+/** Exported images are laid out at this size in points, and have `EXPORT_SCALE` pixels to the point. */
+export const EXPORT_SIZE: Size = { width: 800, height: 450 };
+export const EXPORT_SCALE = 2;
+
+export function exportAxes(bounds: Bounds): Axes {
+  return { ...bounds, scale: 'log' };
+}
+
+export function rasterizeForExport(spectrogram: Spectrogram, bounds: Bounds, pace: Pace): Promise<Raster> {
+  const { width, height } = plotRect(EXPORT_SIZE);
+  const pixels = { width: width * EXPORT_SCALE, height: height * EXPORT_SCALE };
+  return rasterize(spectrogram, exportAxes(bounds), WHOLE_VIEW, pixels, pace);
+}

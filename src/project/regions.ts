@@ -1,0 +1,73 @@
+import type { Box } from '@/src/audio/dsp/regionGain';
+import { clamp } from '@/src/audio/pcm';
+import { DEPTH_DB, type Region } from './model';
+
+export const MIN_REGION_SEC = 0.01;
+export const MIN_REGION_HZ = 10;
+/** 1.01 − 1.00 is not exactly 0.01 in floating point. */
+const TOLERANCE = 1e-9;
+
+/** The space that a recording offers to regions. */
+export interface Bounds {
+  durationSec: number;
+  nyquistHz: number;
+}
+
+export interface BoxFault {
+  field: 'endSec' | 'highHz';
+  rule: 'order' | 'minimum' | 'bound';
+}
+
+export function boundsOf({ frames, sampleRate }: { frames: number; sampleRate: number }): Bounds {
+  return { durationSec: frames / sampleRate, nyquistHz: sampleRate / 2 };
+}
+
+function spanFault(from: number, to: number, minimum: number, bound: number): BoxFault['rule'] | null {
+  if (to > bound + TOLERANCE) return 'bound';
+  if (to <= from) return 'order';
+  return to - from < minimum - TOLERANCE ? 'minimum' : null;
+}
+
+/** The rule that each axis breaks, time first. An axis with a NaN in it breaks none that it cannot show. */
+export function boxFaults(box: Box, bounds: Bounds): BoxFault[] {
+  const time = spanFault(box.startSec, box.endSec, MIN_REGION_SEC, bounds.durationSec);
+  const frequency = spanFault(box.lowHz, box.highHz, MIN_REGION_HZ, bounds.nyquistHz);
+  const faults: BoxFault[] = [];
+  if (time) faults.push({ field: 'endSec', rule: time });
+  if (frequency) faults.push({ field: 'highHz', rule: frequency });
+  return faults;
+}
+
+function fitSpan(from: number, to: number, minimum: number, bound: number): [number, number] {
+  const [start, end] = [clamp(from, 0, bound), clamp(to, 0, bound)];
+  if (end - start >= minimum - TOLERANCE) return [start, end];
+  const grown = Math.max(0, Math.min((start + end - minimum) / 2, bound - minimum));
+  return [grown, Math.min(bound, grown + minimum)];
+}
+
+/** Clamps the box to the recording and grows it to the minimum size, as far as the recording allows. */
+export function fitBox(box: Box, bounds: Bounds): Box {
+  const [startSec, endSec] = fitSpan(box.startSec, box.endSec, MIN_REGION_SEC, bounds.durationSec);
+  const [lowHz, highHz] = fitSpan(box.lowHz, box.highHz, MIN_REGION_HZ, bounds.nyquistHz);
+  return { startSec, endSec, lowHz, highHz };
+}
+
+export function inOrder(regions: readonly Region[]): Region[] {
+  return [...regions].sort((a, b) => a.order - b.order);
+}
+
+export function nextRegionName(regions: readonly Region[]): string {
+  let number = regions.length + 1;
+  while (regions.some(({ name }) => name === `Region ${number}`)) number++;
+  return `Region ${number}`;
+}
+
+export function newRegion(id: string, name: string, box: Box, siblings: readonly Region[]): Region {
+  const order = Math.max(-1, ...siblings.map((region) => region.order)) + 1;
+  return { id, name, ...box, attenuationDb: DEPTH_DB.initial, enabled: true, order };
+}
+
+/** The text behind the regions hash. Every field counts, whatever order the keys were stored in. */
+export function canonicalRegions(regions: readonly Region[]): string {
+  return JSON.stringify(regions.map((region) => Object.entries(region).sort(([a], [b]) => (a < b ? -1 : 1))));
+}
