@@ -1,6 +1,6 @@
 import { interpolateMagma } from 'd3-scale-chromatic';
 
-import type { Spectrogram } from '@/src/audio/dsp/spectrogram';
+import { columnOf, type Spectrogram } from '@/src/audio/dsp/spectrogram';
 import { BIN_COUNT, HOP } from '@/src/audio/dsp/stft';
 import { bytesOf } from '@/src/audio/formats/bytes';
 import { inRuns, type Pace } from '@/src/audio/pace';
@@ -43,13 +43,11 @@ function covers(pixels: number, cells: number, cellAt: (fraction: number) => num
 }
 
 /** Each bin's loudest level over the columns. */
-function poolColumns({ levels }: Spectrogram, { first, last, blend }: Cover): Uint8ClampedArray {
-  const column = (index: number): Uint8ClampedArray =>
-    levels.subarray(index * BIN_COUNT, (index + 1) * BIN_COUNT);
-  if (first === last) return column(first + Math.round(blend));
-  const loudest = column(first).slice();
+function poolColumns(spectrogram: Spectrogram, { first, last, blend }: Cover): Uint8ClampedArray {
+  if (first === last) return columnOf(spectrogram, first + Math.round(blend));
+  const loudest = columnOf(spectrogram, first).slice();
   for (let index = first + 1; index <= last; index++) {
-    const other = column(index);
+    const other = columnOf(spectrogram, index);
     for (let bin = 0, count = BIN_COUNT; bin < count; bin++) {
       if (other[bin] > loudest[bin]) loudest[bin] = other[bin];
     }

@@ -58,16 +58,16 @@ export function timeWeight({ box }: CutShape, seconds: number): number {
   return taper(Math.max(box.startSec - seconds, seconds - box.endSec) / TIME_RAMP_SEC);
 }
 
-/** One minus the product of the cuts' gains, per bin. */
-export function removedShares(shapes: CutShape[], timeWeights: number[]): Float64Array {
-  const removed = new Float64Array(BIN_COUNT);
+/** The product of the cuts' gains, less 1, per bin: exactly 0 where no cut reaches. */
+export function gainChanges(shapes: CutShape[], timeWeights: number[]): Float64Array {
+  const changes = new Float64Array(BIN_COUNT);
   shapes.forEach(({ binShares }, index) => {
     const weight = timeWeights[index];
     if (weight === 0) return;
     for (let bin = 0; bin < BIN_COUNT; bin++) {
       const share = binShares[bin];
-      if (share !== 0) removed[bin] += (1 - removed[bin]) * weight * share;
+      if (share !== 0) changes[bin] -= (1 + changes[bin]) * weight * share;
     }
   });
-  return removed;
+  return changes;
 }

@@ -1,6 +1,7 @@
 import { inRuns, type Pace } from '../pace';
 import { clamp, frameCount, type FrameSpan, type Pcm } from '../pcm';
-import { removedShares, shapeCut, timeWeight, type Cut, type CutShape } from './regionGain';
+import type { Filter } from './fft';
+import { gainChanges, shapeCut, timeWeight, type Cut, type CutShape } from './regionGain';
 import { filterLanes, HALF_WINDOW, HOP, isInside, toFilter, type Lane } from './stft';
 
 export interface Rendered {
@@ -51,11 +52,11 @@ function coveredSpans(runs: FrameRun[], length: number): FrameSpan[] {
 }
 
 /** Stereo pairs its two channels in each FFT, and mono pairs neighbouring frames. */
-function filterFrames(source: Pcm, removed: Pcm, filter: Float64Array, from: number, to: number): void {
+function filterFrames(source: Pcm, processed: Pcm, filter: Filter, from: number, to: number): void {
   const length = frameCount(source);
   const lane = (channel: number, frame: number): Lane => ({
     input: source.channels[channel],
-    output: removed.channels[channel],
+    output: processed.channels[channel],
     frame,
   });
   for (let frame = from; frame < to; frame++) {
@@ -70,13 +71,14 @@ function filterFrames(source: Pcm, removed: Pcm, filter: Float64Array, from: num
   }
 }
 
-/** Takes Removed out of Processed, then restates Removed as the exact difference of the rounded values. */
-function subtract(processed: Float32Array, removed: Float32Array, from: number, to: number): void {
-  for (let i = from; i < to; i++) {
-    const source = processed[i];
-    processed[i] = source - removed[i];
-    removed[i] = source - processed[i];
-  }
+function subtract(
+  source: Float32Array,
+  processed: Float32Array,
+  out: Float32Array,
+  from: number,
+  to: number,
+): void {
+  for (let i = from; i < to; i++) out[i] = source[i] - processed[i];
 }
 
 /** Attenuates the enabled cuts. The outputs have the source's length and alignment, and are never clipped. */
@@ -92,6 +94,7 @@ export async function renderCuts(source: Pcm, cuts: readonly Cut[], pace: Pace):
     await pace.step(0);
   }
 
+  // Processed starts as the source, and only the change is synthesized and added to it.
   const shapes = cuts.filter((cut) => cut.enabled).map((cut) => shapeCut(cut, sampleRate));
   const runs = await findRuns(shapes, source, pace.part(0, 0));
   const total = runs.reduce((sum, run) => sum + run.last + 1 - run.first, 0);
@@ -99,9 +102,9 @@ export async function renderCuts(source: Pcm, cuts: readonly Cut[], pace: Pace):
   let done = 0;
   for (const { first, last, weights } of runs) {
     const count = last + 1 - first;
-    const filter = toFilter(removedShares(shapes, weights));
+    const filter = toFilter(gainChanges(shapes, weights));
     await inRuns(count, FRAMES_PER_STEP, filtering.part(done / total, (done + count) / total), (from, to) =>
-      filterFrames(source, removed, filter, first + from, first + to),
+      filterFrames(source, processed, filter, first + from, first + to),
     );
     done += count;
   }
@@ -112,7 +115,7 @@ export async function renderCuts(source: Pcm, cuts: readonly Cut[], pace: Pace):
     const part = subtracting.part(span.from / length, span.to / length);
     await inRuns(span.to - span.from, SAMPLES_PER_STEP, part, (from, to) =>
       processed.channels.forEach((channel, i) =>
-        subtract(channel, removed.channels[i], span.from + from, span.from + to),
+        subtract(source.channels[i], channel, removed.channels[i], span.from + from, span.from + to),
       ),
     );
   }

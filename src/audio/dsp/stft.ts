@@ -1,4 +1,4 @@
-import { BIN_SLOT, FFT_SIZE, filterAndAdd, foldWindow, transform, type Spectrum } from './fft';
+import { FFT_SIZE, filterAndAdd, foldWindow, logPowers, planFilter, type Filter } from './fft';
 
 /** Frame `m` is centred on sample `m * HOP`; bin `k` is centred on `k * sampleRate / FFT_SIZE` Hz. */
 export const HOP = 512;
@@ -38,23 +38,26 @@ export function isInside(frame: number, length: number): boolean {
   return frame * HOP >= HALF_WINDOW && frame * HOP + HALF_WINDOW <= length;
 }
 
-/** The spectrum of `frame` plus i times that of the next frame. */
-export function analyseFramePair(signal: Float32Array, frame: number): Spectrum {
-  return transform(viewFrame(signal, frame).samples, viewFrame(signal, frame + 1).samples, HANN);
+/** Writes the bins of `frame` and of the next one as levels: 255 for a full-scale sine, 0 at `floorDb`. */
+export function writeLevelPair(
+  signal: Float32Array,
+  frame: number,
+  floorDb: number,
+  outputs: Uint8ClampedArray[],
+): void {
+  const scale = (255 / -floorDb) * (10 / Math.LN10);
+  // A full-scale sine's bin is FFT_SIZE / 4 under Hann, and `logPowers` doubles it.
+  const offset = 255 - scale * Math.log((FFT_SIZE / 2) ** 2);
+  const inputs = [viewFrame(signal, frame).samples, viewFrame(signal, frame + 1).samples];
+  logPowers(inputs, HANN, scale, offset, outputs);
 }
 
-/** Lays per-bin gains out for `filterLanes`. Mirroring them keeps the two lanes apart. */
-export function toFilter(binGains: Float64Array): Float64Array {
-  const filter = new Float64Array(FFT_SIZE);
-  for (let bin = 0; bin < BIN_COUNT; bin++) {
-    if (binGains[bin] === 0) continue;
-    filter[BIN_SLOT[bin]] = filter[BIN_SLOT[(FFT_SIZE - bin) % FFT_SIZE]] = binGains[bin] * ROUND_TRIP_SCALE;
-  }
-  return filter;
+export function toFilter(binGains: Float64Array): Filter {
+  return planFilter(binGains, ROUND_TRIP_SCALE);
 }
 
 /** Filters one or two lanes and overlap-adds each to its output. Lanes of one output must be `isInside`. */
-export function filterLanes(filter: Float64Array, first: Lane, second?: Lane): void {
+export function filterLanes(filter: Filter, first: Lane, second?: Lane): void {
   const input = viewFrame(first.input, first.frame).samples;
   const output = viewFrame(first.output, first.frame);
   const otherInput = second ? viewFrame(second.input, second.frame).samples : input;
