@@ -28,7 +28,7 @@ const regionSchema = z.object({
   order: z.int(),
 });
 
-const renderInfoSchema = z.object({
+export const renderInfoSchema = z.object({
   regionsHash: z.string(),
   renderedAt: timestamp,
   processedPath: storedPath,

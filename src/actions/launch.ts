@@ -1,0 +1,35 @@
+import { logFailure } from '@/src/device/logFailure';
+import { readOpenWork } from '@/src/storage/openWork';
+import { RENDERS_FOLDER, SCRATCH_FOLDER, SOURCES_FOLDER } from '@/src/storage/paths';
+import { readIndex } from '@/src/storage/projectIndex';
+import { renderPaths } from '@/src/storage/renderFiles';
+import type { App } from './app';
+import { tell } from './dialogs';
+import { alignWithIndex, releaseSources, removeFiles } from './persist';
+
+/** Clears what a kill between two writes, or in the middle of a job, left behind. */
+async function sweep(app: App): Promise<void> {
+  const { documents, cache } = app.device;
+  const kept = renderPaths(app.work.get().session?.project.lastRender);
+  const renders = (await cache.list(RENDERS_FOLDER)).filter((path) => !kept.includes(path));
+  await removeFiles(cache, [SCRATCH_FOLDER, ...renders]);
+  // A damaged entry may have lost the very field that names its audio.
+  if (app.library.get().index?.damaged.length === 0)
+    await releaseSources(app, await documents.list(SOURCES_FOLDER));
+}
+
+export function launch(app: App): Promise<void> {
+  return app.inTurn(async () => {
+    const index = await readIndex(app.device.keyValue);
+    const stored = await readOpenWork(app.device.keyValue);
+    if (stored === 'corrupt') {
+      tell(app, 'Open work was discarded', [
+        'It was damaged and could not be restored. Saved projects are not affected.',
+      ]);
+    } else if (stored) {
+      app.work.update({ session: alignWithIndex(stored, index) });
+    }
+    app.library.update({ index });
+    await sweep(app).catch(logFailure);
+  });
+}

@@ -1,0 +1,73 @@
+import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
+
+import { nativeAudio } from '@/modules/device-audio';
+import type { TextSource } from '@/src/project/projectFile';
+import type { FileStore } from './types';
+
+/** A handle lives for one call: Android lets the collector close a long-lived one on a `content://` file. */
+export function withReadHandle<T>(file: File, use: (handle: FileHandle) => T): T {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    return use(handle);
+  } finally {
+    handle.close();
+  }
+}
+
+export function fileSource(file: File, size: number): TextSource {
+  return {
+    size,
+    uri: file.uri,
+    read: async (offset, length) =>
+      withReadHandle(file, (handle) => {
+        handle.offset = offset;
+        return handle.readBytes(length);
+      }),
+    text: () => file.text(),
+  };
+}
+
+function createFileStore(root: Directory, afterCreate?: (uri: string) => void): FileStore {
+  // Escaped here, because the library leaves brackets as they are and Android's URI parser rejects them.
+  const uriOf = (path: string): string =>
+    `${root.uri.replace(/\/$/, '')}/${path.split('/').map(encodeURIComponent).join('/')}`;
+
+  async function remove(path: string): Promise<void> {
+    const uri = uriOf(path);
+    [new File(uri), new Directory(uri)].find((entry) => entry.exists)?.delete();
+  }
+
+  return {
+    remove,
+    uri: async (path) => uriOf(path),
+    async open(path) {
+      const file = new File(uriOf(path));
+      return file.exists ? fileSource(file, file.size) : null;
+    },
+    async list(folder) {
+      const directory = new Directory(uriOf(folder));
+      const files = directory.exists ? directory.list().filter((entry) => entry instanceof File) : [];
+      return files.map(({ uri }) => `${folder}/${decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1))}`);
+    },
+    async write(path, produce) {
+      const uri = uriOf(path);
+      try {
+        const file = new File(uri);
+        file.create({ intermediates: true, overwrite: true });
+        afterCreate?.(uri.slice(0, uri.lastIndexOf('/') + 1));
+        const handle = file.open(FileMode.WriteOnly);
+        try {
+          await produce((bytes) => handle.writeBytes(bytes));
+        } finally {
+          handle.close();
+        }
+      } catch (error) {
+        await remove(path);
+        throw error;
+      }
+    },
+  };
+}
+
+export const documents = createFileStore(Paths.document, (folder) => nativeAudio.keepOutOfBackups(folder));
+export const cache = createFileStore(Paths.cache);

@@ -1,0 +1,37 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
+import * as Haptics from 'expo-haptics';
+
+import { cache, documents } from './files';
+import { loadFont } from './font';
+import { logFailure } from './logFailure';
+import { m4a } from './m4a';
+import { pause } from './pause';
+import { pickFile } from './picker';
+import { play } from './play';
+import { drawPlotImage } from './plotImage';
+import { share } from './share';
+import type { Device } from './types';
+
+const HAPTICS = {
+  selection: () => Haptics.selectionAsync(),
+  impact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
+  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+};
+
+/** The real device. In the browser, Metro takes each part's `.web.ts` twin where it has one. */
+export const device: Device = {
+  keyValue: AsyncStorage,
+  documents,
+  cache,
+  m4a,
+  pickFile,
+  share,
+  play,
+  loadFont,
+  drawPlotImage,
+  pause,
+  newId: () => randomUUID(),
+  sha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
+  haptic: (kind) => void HAPTICS[kind]().catch(logFailure),
+};

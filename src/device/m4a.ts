@@ -1,0 +1,25 @@
+import { randomUUID } from 'expo-crypto';
+
+import { nativeAudio } from '@/modules/device-audio';
+import { copyBytes, type ByteSource } from '@/src/audio/formats/bytes';
+import type { M4aDecoder } from '@/src/audio/formats/m4a';
+import { createPace } from '@/src/audio/pace';
+import { cache } from './files';
+import { pause } from './pause';
+
+/** The platforms' decoders read files, so the audio inside a Project.json is put in one for the call. */
+async function withFile<T>(source: ByteSource, use: (uri: string) => Promise<T>): Promise<T> {
+  if (source.uri) return use(source.uri);
+  const path = `scratch/${randomUUID()}.m4a`;
+  await cache.write(path, (emit) => copyBytes(source, emit, createPace({ pause })));
+  try {
+    return await use(await cache.uri(path));
+  } finally {
+    await cache.remove(path);
+  }
+}
+
+export const m4a: M4aDecoder = {
+  probe: (source) => withFile(source, (uri) => nativeAudio.probeM4a(uri)),
+  decode: (source, maxFrames) => withFile(source, (uri) => nativeAudio.decodeM4a(uri, maxFrames)),
+};

@@ -1,0 +1,14 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import { blobSource } from './blobSource';
+import type { PickedFile } from './types';
+
+export async function pickFile(): Promise<PickedFile | null> {
+  const asset = (await getDocumentAsync({ type: '*/*', base64: false })).assets?.[0];
+  if (!asset?.file) return null;
+  return {
+    name: asset.name,
+    source: blobSource(asset.file),
+    release: async () => URL.revokeObjectURL(asset.uri),
+  };
+}

@@ -1,0 +1,8 @@
+import { isAvailableAsync, shareAsync } from 'expo-sharing';
+
+import type { Device } from './types';
+
+export const share: Device['share'] = async ({ uri, name, mimeType }) => {
+  if (!(await isAvailableAsync())) throw new Error('Sharing is unavailable');
+  await shareAsync(uri, { mimeType, dialogTitle: name });
+};

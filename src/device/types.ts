@@ -1,0 +1,59 @@
+import type { Produce } from '@/src/audio/formats/bytes';
+import type { M4aDecoder } from '@/src/audio/formats/m4a';
+import type { EncodedImage } from '@/src/export/exportFiles';
+import type { ExportPlot } from '@/src/plot/exportView';
+import type { TextSource } from '@/src/project/projectFile';
+
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** One folder tree. Paths are relative to it, with `/` between their parts. */
+export interface FileStore {
+  /** Null if there is no such file. */
+  open(path: string): Promise<TextSource | null>;
+  /** Makes the file and its folders. If that fails, no file is left at the path. */
+  write(path: string, produce: Produce): Promise<void>;
+  /** Removes a file, or a folder with all that it holds. A missing one is no error. */
+  remove(path: string): Promise<void>;
+  /** The paths of the files directly in a folder. */
+  list(folder: string): Promise<string[]>;
+  /** An address for the player, the share sheet or the PDF viewer. */
+  uri(path: string): Promise<string>;
+}
+
+export interface PickedFile {
+  name: string | null;
+  source: TextSource;
+  /** Deletes any copy that picking made. */
+  release(): Promise<void>;
+}
+
+export interface Playing {
+  positionSec(): number;
+  stop(): void;
+}
+
+export interface Device {
+  keyValue: KeyValueStore;
+  /** Kept until the app removes it, and left out of backups. */
+  documents: FileStore;
+  /** May be emptied by the system at any time. */
+  cache: FileStore;
+  m4a: M4aDecoder;
+  /** Null on cancel or denial. */
+  pickFile(): Promise<PickedFile | null>;
+  /** Throws if sharing is unavailable. */
+  share(file: { uri: string; name: string; mimeType: string }): Promise<void>;
+  /** `onEnd` is called when the sound stops by itself, at its end or on an interruption. */
+  play(uri: string, fromSec: number, onEnd: () => void): Promise<Playing>;
+  loadFont(): Promise<Uint8Array>;
+  drawPlotImage(plot: ExportPlot, font: Uint8Array): EncodedImage;
+  newId(): string;
+  sha256(text: string): Promise<string>;
+  haptic(kind: 'selection' | 'impact' | 'success'): void;
+  /** The yield between a job's slices. */
+  pause(): Promise<void>;
+}

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+import { logFailure } from '@/src/device/logFailure';
+import type { KeyValueStore } from '@/src/device/types';
+import { sessionSchema, type Session } from '@/src/project/model';
+
+const KEY = 'open-work';
+const VERSION = 1;
+
+const recordSchema = z.object({ version: z.literal(VERSION), session: sessionSchema });
+
+/** Open work that cannot be read is discarded, and reported as `corrupt`. */
+export async function readOpenWork(keyValue: KeyValueStore): Promise<Session | 'corrupt' | null> {
+  try {
+    const text = await keyValue.getItem(KEY);
+    return text === null ? null : recordSchema.parse(JSON.parse(text)).session;
+  } catch (error) {
+    logFailure(error);
+    await keyValue.removeItem(KEY).catch(logFailure);
+    return 'corrupt';
+  }
+}
+
+export function writeOpenWork(keyValue: KeyValueStore, session: Session): Promise<void> {
+  return keyValue.setItem(KEY, JSON.stringify({ version: VERSION, session }));
+}
