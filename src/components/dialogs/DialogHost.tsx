@@ -1,0 +1,109 @@
+import { useEffect, type ReactNode } from 'react';
+import {
+  BackHandler,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import type { Dialog } from '@/src/actions/state';
+import { useApp, useSelected } from '@/src/hooks/useApp';
+import { METRICS } from '@/src/theme/theme';
+import { themedStyles } from '@/src/theme/useTheme';
+import { Words } from '../Words';
+import { MessageDialog } from './MessageDialog';
+import { ProjectMenu } from './ProjectMenu';
+import { RegionForm } from './RegionForm';
+import { RenameForm } from './RenameForm';
+
+function DialogBody({ dialog }: { dialog: Dialog }): ReactNode {
+  switch (dialog.kind) {
+    case 'message':
+      return <MessageDialog {...dialog} />;
+    case 'projectMenu':
+      return <ProjectMenu {...dialog} />;
+    case 'rename':
+      return <RenameForm {...dialog} />;
+    case 'region':
+      return <RegionForm {...dialog} />;
+  }
+}
+
+function DialogCard({ dialog }: { dialog: Dialog }): ReactNode {
+  const styles = useStyles();
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      dialog.close(null);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [dialog]);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={styles.scrim}
+      accessibilityViewIsModal
+      onAccessibilityEscape={() => dialog.close(null)}
+    >
+      {/* Only a menu closes on a tap beside it. A stray tap must not lose typed text or a message. */}
+      {dialog.kind === 'projectMenu' && (
+        <Pressable
+          role="button"
+          aria-label="Close menu"
+          onPress={() => dialog.close(null)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <SafeAreaView style={styles.stage}>
+        <View role="dialog" aria-modal aria-label={dialog.title} style={styles.card}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            <Words variant="strong" role="heading" numberOfLines={4} style={styles.title}>
+              {dialog.title}
+            </Words>
+            <DialogBody dialog={dialog} />
+          </ScrollView>
+        </View>
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Draws dialogs over the screens. They are not native modals, which iOS drops while the file picker closes. */
+export function DialogHost({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const dialog = useSelected(useApp().dialogs, ({ queue }) => queue.at(0));
+  return (
+    <>
+      <View aria-hidden={!!dialog} collapsable={false} style={styles.screens}>
+        {children}
+      </View>
+      {dialog && <DialogCard key={dialog.id} dialog={dialog} />}
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  screens: { flex: 1 },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: 12, pointerEvents: 'box-none' },
+  card: {
+    width: '100%',
+    maxWidth: METRICS.dialogWidth,
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderRadius: METRICS.dialogRadius,
+    backgroundColor: colors.card,
+  },
+  content: { padding: 20, gap: 12 },
+  title: { textAlign: 'center' },
+}));

@@ -1,0 +1,114 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { indexFault } from '@/src/actions/library';
+import { openAudioFile, openProjectFile, openStudy } from '@/src/actions/open';
+import { MIB } from '@/src/audio/limits';
+import { useApp, useSelected, useWork } from '@/src/hooks/useApp';
+import { LIBRARY_LIMITS } from '@/src/project/wording';
+import { usedBytes } from '@/src/storage/projectIndex';
+import { METRICS } from '@/src/theme/theme';
+import { themedStyles } from '@/src/theme/useTheme';
+import { RoundButton, TextButton } from '../Buttons';
+import { Icon } from '../Icon';
+import { Notice } from '../Notice';
+import { Page } from '../Page';
+import { Progress } from '../Progress';
+import { Tappable } from '../Tappable';
+import { Words } from '../Words';
+import { ProjectRow, showEditorIf } from './ProjectRow';
+
+const OPENERS = [
+  { label: 'Open audio', icon: 'add', open: openAudioFile, tone: 'primary' },
+  { label: 'Import project', icon: 'importProject', open: openProjectFile, tone: undefined },
+  { label: 'Try whistle study', icon: 'study', open: openStudy, tone: undefined },
+] as const;
+
+function ResumeBanner(): ReactNode {
+  const styles = useStyles();
+  const name = useWork(({ session }) => (session?.dirty ? session.project.name : null));
+  if (name === null) return null;
+  return (
+    <Tappable
+      label={`Resume current work: ${name}`}
+      onPress={() => router.navigate('/editor')}
+      style={styles.resume}
+    >
+      <View style={styles.grow}>
+        <Words variant="strong" color="accent">
+          Resume current work
+        </Words>
+        <Words variant="caption" color="secondary" numberOfLines={1}>
+          {name}
+        </Words>
+      </View>
+      <Icon name="forward" color="secondary" size={18} />
+    </Tappable>
+  );
+}
+
+export function LibraryScreen(): ReactNode {
+  const app = useApp();
+  const styles = useStyles();
+  const { index, openingPercent } = useSelected(app.library, (library) => library);
+  if (!index) return null;
+  const { projects } = index;
+  const fault = indexFault(index);
+  const isEmpty = projects.length === 0 && !fault;
+  const openers = OPENERS.map(({ open, ...look }) => ({
+    ...look,
+    disabled: openingPercent !== null,
+    onPress: () => showEditorIf(open(app)),
+  }));
+
+  return (
+    <Page
+      title="Library"
+      left={<RoundButton icon="about" label="About" onPress={() => router.navigate('/about')} />}
+      right={!isEmpty && openers.map((opener) => <RoundButton key={opener.label} {...opener} />).reverse()}
+    >
+      {index.status === 'ready' && (
+        <Words variant="detail" color="secondary">
+          {projects.length} of {LIBRARY_LIMITS.projects} projects · {(usedBytes(projects) / MIB).toFixed(1)}{' '}
+          of {LIBRARY_LIMITS.bytes / MIB} MiB
+        </Words>
+      )}
+      <View style={styles.banners}>
+        {fault !== null && <Notice text={fault} />}
+        <ResumeBanner />
+        {openingPercent !== null && <Progress label="Opening" percent={openingPercent} />}
+      </View>
+      {projects.map((project) => (
+        <ProjectRow key={project.id} project={project} disabled={openingPercent !== null} />
+      ))}
+      {isEmpty && (
+        <View style={styles.empty}>
+          <Icon name="waveform" color="secondary" size={56} />
+          <Words variant="heading">No projects yet</Words>
+          <Words variant="detail" color="secondary" style={styles.sentence}>
+            Open a WAV, AIFF or M4A clip of up to 12 seconds, and turn down just the whistle.
+          </Words>
+          {openers.map(({ icon, ...opener }) => (
+            <TextButton key={icon} {...opener} style={styles.opener} />
+          ))}
+        </View>
+      )}
+    </Page>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  banners: { gap: 10, marginTop: 14, marginBottom: 4 },
+  resume: {
+    flexDirection: 'row',
+    gap: 8,
+    padding: 12,
+    borderRadius: METRICS.radius,
+    backgroundColor: colors.raised,
+  },
+  grow: { flex: 1, gap: 2 },
+  empty: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 10, paddingBottom: 48 },
+  sentence: { maxWidth: 300, marginBottom: 12, textAlign: 'center' },
+  opener: { width: '100%', maxWidth: 300, minHeight: 50 },
+}));

@@ -1,0 +1,62 @@
+const light = {
+  page: '#FFFFFF',
+  groupedPage: '#F2F2F7',
+  card: '#FFFFFF',
+  /** A panel or round button that stands on the plain page. */
+  raised: '#F2F2F7',
+  field: '#E5E5EA',
+  hairline: '#C6C6C8',
+  text: '#000000',
+  secondary: '#6C6C70',
+  accent: '#0066D6',
+  danger: '#D70015',
+  accentFill: '#0066D6',
+  dangerFill: '#D70015',
+  onFill: '#FFFFFF',
+  notice: '#FFF3C4',
+  selection: '#FFCC00',
+  scrim: 'rgba(0, 0, 0, 0.4)',
+};
+
+export type Palette = typeof light;
+
+const dark: Palette = {
+  ...light,
+  page: '#000000',
+  groupedPage: '#000000',
+  card: '#1C1C1E',
+  raised: '#1C1C1E',
+  field: '#2C2C2E',
+  hairline: '#38383A',
+  text: '#FFFFFF',
+  secondary: '#98989F',
+  accent: '#0A84FF',
+  danger: '#FF453A',
+  notice: '#3D3100',
+  scrim: 'rgba(0, 0, 0, 0.65)',
+};
+
+export const PALETTES = { light, dark };
+
+export const TYPE = {
+  title: { fontSize: 34, fontWeight: '700' },
+  heading: { fontSize: 20, fontWeight: '600' },
+  strong: { fontSize: 17, fontWeight: '600' },
+  body: { fontSize: 17 },
+  label: { fontSize: 15, fontWeight: '500' },
+  detail: { fontSize: 15 },
+  caption: { fontSize: 13 },
+  tool: { fontSize: 11 },
+} as const;
+
+export const METRICS = {
+  target: 44,
+  icon: 22,
+  radius: 10,
+  dialogRadius: 20,
+  dialogWidth: 340,
+  listGutter: 16,
+  editorGutter: 20,
+  /** Lists stop growing here, so that a tablet's rows stay readable. */
+  columnWidth: 720,
+} as const;
