@@ -13,7 +13,7 @@ const VOWELS = [
   [570, 840, 2410],
   [320, 900, 2240],
 ];
-const FORMANT_GAINS = [0.011, 0.008, 0.005];
+const FORMANT_GAINS = [0.003, 0.0025, 0.002];
 const FORMANT_WIDTH_HZ = 130;
 const ROOM_NOISE = 0.002;
 

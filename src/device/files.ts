@@ -5,10 +5,10 @@ import type { TextSource } from '@/src/project/projectFile';
 import type { FileStore } from './types';
 
 /** A handle lives for one call: Android lets the collector close a long-lived one on a `content://` file. */
-export function withReadHandle<T>(file: File, use: (handle: FileHandle) => T): T {
+export function withReadHandle<T>(file: File, run: (handle: FileHandle) => T): T {
   const handle = file.open(FileMode.ReadOnly);
   try {
-    return use(handle);
+    return run(handle);
   } finally {
     handle.close();
   }

@@ -8,12 +8,12 @@ import { cache } from './files';
 import { pause } from './pause';
 
 /** The platforms' decoders read files, so the audio inside a Project.json is put in one for the call. */
-async function withFile<T>(source: ByteSource, use: (uri: string) => Promise<T>): Promise<T> {
-  if (source.uri) return use(source.uri);
+async function withFile<T>(source: ByteSource, run: (uri: string) => Promise<T>): Promise<T> {
+  if (source.uri) return run(source.uri);
   const path = `scratch/${randomUUID()}.m4a`;
   await cache.write(path, (emit) => copyBytes(source, emit, createPace({ pause })));
   try {
-    return await use(await cache.uri(path));
+    return await run(await cache.uri(path));
   } finally {
     await cache.remove(path);
   }

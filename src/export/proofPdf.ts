@@ -44,7 +44,8 @@ export async function proofPdf(
   document.setCreator(APP_NAME);
   document.registerFontkit(fontkit);
   const face = fontkit.create(font);
-  const embedded = await document.embedFont(font, { subset: true, features: NO_SUBSTITUTIONS });
+  // Whole, because fontkit's subset of this font loses most of its outlines.
+  const embedded = await document.embedFont(font, { features: NO_SUBSTITUTIONS });
   const flow = new PdfFlow(document, embedded, (codePoint) => face.hasGlyphForCodePoint(codePoint));
   const table = async (rows: string[][], shares: number[], done: number): Promise<void> => {
     for (const row of rows) {

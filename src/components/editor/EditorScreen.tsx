@@ -64,7 +64,7 @@ function Editor({ project }: { project: Project }): ReactNode {
   return (
     <SafeAreaView style={styles.fill}>
       <View style={[styles.fill, isSideBySide && styles.columns]}>
-        <View style={isSideBySide ? styles.fill : { height: Math.max(height * 0.48, height / 3 + 112) }}>
+        <View style={isSideBySide ? styles.fill : { height: Math.max(height * 0.48, height / 3 + 116) }}>
           <Header name={project.name} />
           <SpectrogramPane project={project} />
         </View>
