@@ -33,7 +33,9 @@ function drive(page) {
     async pick(opener, file) {
       const chooser = page.waitForEvent('filechooser');
       await app.tap(opener);
-      await (await chooser).setFiles(typeof file === 'string' ? file : { mimeType: 'application/octet-stream', ...file });
+      await (
+        await chooser
+      ).setFiles(typeof file === 'string' ? file : { mimeType: 'application/octet-stream', ...file });
     },
     async open(name, buffer) {
       await app.pick('Open audio', { name, buffer });
@@ -44,7 +46,8 @@ function drive(page) {
       await app.ready();
     },
     async fill(fields) {
-      for (const [label, text] of Object.entries(fields)) await page.getByRole('textbox', { name: label }).fill(`${text}`);
+      for (const [label, text] of Object.entries(fields))
+        await page.getByRole('textbox', { name: label }).fill(`${text}`);
     },
     async typeRegion(Start, End, Low, High, Name = undefined) {
       await app.tap('Add region');
@@ -75,7 +78,11 @@ function drive(page) {
     /** Where a time and a frequency of the unzoomed study are on the page. */
     async pointOf(seconds, hz, scale = 'log') {
       const frame = await canvas.boundingBox();
-      const projection = { axes: { durationSec: 6, nyquistHz: 24000, scale }, viewport: WHOLE_VIEW, plot: plotRect(frame) };
+      const projection = {
+        axes: { durationSec: 6, nyquistHz: 24000, scale },
+        viewport: WHOLE_VIEW,
+        plot: plotRect(frame),
+      };
       return { x: frame.x + xOfSeconds(seconds, projection), y: frame.y + yOfHz(hz, projection) };
     },
     async drag(from, to) {
@@ -90,7 +97,11 @@ function drive(page) {
       const { x, y, width, height } = await slider.boundingBox();
       await page.mouse.move(x + width / 2, y + height / 2);
       await page.mouse.down();
-      for (let at = x + width - 70; at > x && (await slider.getAttribute('aria-valuenow')) !== `${depthDb}`; at -= 3) {
+      for (
+        let at = x + width - 70;
+        at > x && (await slider.getAttribute('aria-valuenow')) !== `${depthDb}`;
+        at -= 3
+      ) {
         await page.mouse.move(at, y + height / 2);
       }
       await page.mouse.up();
@@ -101,7 +112,9 @@ function drive(page) {
       const clip = { x: from.x, y: from.y - 1, width: to.x - from.x, height: 3 };
       const png = (await page.screenshot({ clip })).toString('base64');
       return page.evaluate(async (base64) => {
-        const image = await createImageBitmap(new Blob([Uint8Array.from(atob(base64), (c) => c.charCodeAt(0))]));
+        const image = await createImageBitmap(
+          new Blob([Uint8Array.from(atob(base64), (c) => c.charCodeAt(0))]),
+        );
         const context = new OffscreenCanvas(image.width, image.height).getContext('2d');
         context.drawImage(image, 0, 0);
         const rowMean = (y) => {

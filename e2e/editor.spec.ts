@@ -1,15 +1,26 @@
 import { toneWav } from '@/src/audio/testing/files';
 import { expect, test } from './app';
 
-const numbersOf = async (row) => (await row.innerText()).match(/([\d.]+)–([\d.]+) s · ([\d.]+)–([\d.]+) Hz/).slice(1).map(Number);
+const numbersOf = async (row) =>
+  (await row.innerText())
+    .match(/([\d.]+)–([\d.]+) s · ([\d.]+)–([\d.]+) Hz/)
+    .slice(1)
+    .map(Number);
 
 async function pinch(page, from, to) {
   const session = await page.context().newCDPSession(page);
-  const touch = (type, points) => session.send('Input.dispatchTouchEvent', { type, touchPoints: points.map((point, id) => ({ ...point, id })) });
+  const touch = (type, points) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: points.map((point, id) => ({ ...point, id })),
+    });
   await touch('touchStart', from);
   for (let step = 0; step <= 20; step++) {
     const share = Math.max(0.005, step / 20);
-    await touch('touchMove', from.map(({ x, y }, i) => ({ x: x + (to[i].x - x) * share, y: y + (to[i].y - y) * share })));
+    await touch(
+      'touchMove',
+      from.map(({ x, y }, i) => ({ x: x + (to[i].x - x) * share, y: y + (to[i].y - y) * share })),
+    );
   }
   await touch('touchEnd', []);
 }
@@ -47,7 +58,11 @@ test('a tap on the canvas selects the region under it', async ({ app }) => {
 
 test('the wheel zooms, and a double tap zooms out', async ({ app }) => {
   await app.openStudy();
-  const [from, middle, to] = [await app.pointOf(1, 4000), await app.pointOf(3, 2000), await app.pointOf(5, 1000)];
+  const [from, middle, to] = [
+    await app.pointOf(1, 4000),
+    await app.pointOf(3, 2000),
+    await app.pointOf(5, 1000),
+  ];
   await app.page.mouse.move(middle.x, middle.y);
   await app.page.mouse.wheel(0, -600);
   await app.drag(from, to);
@@ -98,7 +113,14 @@ test('switching signal keeps the position, and leaving the screen stops the soun
   await app.open('long.wav', toneWav({ seconds: 12 }));
   await app.typeRegion(1, 5, 1900, 2100);
   await app.render();
-  const players = () => app.page.evaluate(() => window.played.map(({ element }) => ({ paused: element.paused, from: element.played.length ? element.played.start(0) : null, at: element.currentTime })));
+  const players = () =>
+    app.page.evaluate(() =>
+      window.played.map(({ element }) => ({
+        paused: element.paused,
+        from: element.played.length ? element.played.start(0) : null,
+        at: element.currentTime,
+      })),
+    );
   await app.tap('Play');
   await expect.poll(async () => (await players())[0]?.at).toBeGreaterThan(1);
   await app.pill('Listen to Removed').click();
@@ -116,7 +138,10 @@ test('playback ends by itself', async ({ app }) => {
   await expect(app.page.getByTestId('clock')).toHaveText('0.0 / 1.5 s');
 });
 
-test('a project is saved, renamed, duplicated, reopened after a relaunch and deleted', async ({ app, launch }) => {
+test('a project is saved, renamed, duplicated, reopened after a relaunch and deleted', async ({
+  app,
+  launch,
+}) => {
   await app.open('take.wav', toneWav());
   await app.typeRegion(0, 1, 1900, 2100);
   await app.save();
@@ -139,12 +164,20 @@ test('a project is saved, renamed, duplicated, reopened after a relaunch and del
   await expect(again.rows).toHaveCount(1);
 });
 
-test('on a small phone every control has a name and a 44-point target, and the canvas a third', async ({ app }) => {
+test('on a small phone every control has a name and a 44-point target, and the canvas a third', async ({
+  app,
+}) => {
   const audit = async () => {
-    const controls = await ['button', 'radio', 'tab', 'switch', 'slider', 'textbox'].map((role) => app.page.getByRole(role)).reduce((all, some) => all.or(some)).all();
+    const controls = await ['button', 'radio', 'tab', 'switch', 'slider', 'textbox']
+      .map((role) => app.page.getByRole(role))
+      .reduce((all, some) => all.or(some))
+      .all();
     expect(controls.length).toBeGreaterThan(0);
     for (const control of controls) {
-      const [name, { x, width, height }] = [await control.getAttribute('aria-label'), await control.boundingBox()];
+      const [name, { x, width, height }] = [
+        await control.getAttribute('aria-label'),
+        await control.boundingBox(),
+      ];
       expect(name).toBeTruthy();
       expect(Math.min(width, height), name).toBeGreaterThanOrEqual(44);
       expect(x + width, name).toBeLessThanOrEqual(375);

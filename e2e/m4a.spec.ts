@@ -11,18 +11,34 @@ const UNDECODABLE = 'This device cannot decode this M4A file';
 async function tryFile(app, path) {
   await app.pick('Open audio', path);
   await expect(app.dialog.or(app.canvas)).toBeVisible();
-  if (await app.dialog.isVisible()) return { lines: await app.page.getByTestId('dialog-line').allInnerTexts() };
+  if (await app.dialog.isVisible())
+    return { lines: await app.page.getByTestId('dialog-line').allInnerTexts() };
   return app.page.evaluate(() => JSON.parse(localStorage.getItem('open-work')).session.project);
 }
 
 function encodeAac(path, seconds) {
-  execFileSync('ffmpeg', ['-v', 'error', '-f', 'lavfi', '-i', `sine=2000:r=44100:d=${seconds}`, '-c:a', 'aac', path]);
+  execFileSync('ffmpeg', [
+    '-v',
+    'error',
+    '-f',
+    'lavfi',
+    '-i',
+    `sine=2000:r=44100:d=${seconds}`,
+    '-c:a',
+    'aac',
+    path,
+  ]);
   return path;
 }
 
 test('a 12.000 s AAC clip opens whole, renders, and comes back from Project.json', async ({ app }, info) => {
   const path = encodeAac(info.outputPath('tone.m4a'), 12);
-  expect(await tryFile(app, path)).toMatchObject({ sourceFormat: 'm4a', sampleRate: 44100, channels: 1, frames: 529200 });
+  expect(await tryFile(app, path)).toMatchObject({
+    sourceFormat: 'm4a',
+    sampleRate: 44100,
+    channels: 1,
+    frames: 529200,
+  });
   await app.ready();
   await app.typeRegion(0, 12, 1900, 2100);
   await app.render();
@@ -40,7 +56,9 @@ test('a 12.000 s AAC clip opens whole, renders, and comes back from Project.json
 });
 
 test('a long AAC clip is refused with its length', async ({ app }, info) => {
-  expect(await tryFile(app, encodeAac(info.outputPath('long.m4a'), 14.3))).toEqual({ lines: ['Recording is 14.3 s; limit is 12 s'] });
+  expect(await tryFile(app, encodeAac(info.outputPath('long.m4a'), 14.3))).toEqual({
+    lines: ['Recording is 14.3 s; limit is 12 s'],
+  });
 });
 
 // M4A_CASES may name a JSON list of further files and their expected results; see docs/testing.md.

@@ -1,7 +1,9 @@
 // Builds audio files byte by byte, apart from the app's own readers and writers.
 
 export const bytes = (...parts) =>
-  Buffer.concat(parts.map((part) => (typeof part === 'string' ? Buffer.from(part, 'latin1') : Buffer.from(part))));
+  Buffer.concat(
+    parts.map((part) => (typeof part === 'string' ? Buffer.from(part, 'latin1') : Buffer.from(part))),
+  );
 
 export function uint(value, width, big = false) {
   const little = Array.from({ length: width }, (_, i) => Math.floor(value / 256 ** i) % 256);
@@ -48,7 +50,10 @@ export function comm({ channels = 1, rate = 8000, bits = 16, frames = 0, code = 
 }
 
 export function ssnd(data, { offset = 0, size = undefined } = {}) {
-  return chunk('SSND', bytes(uint(offset, 4, true), uint(0, 4), Buffer.alloc(offset, 0x55), data), { big: true, size });
+  return chunk('SSND', bytes(uint(offset, 4, true), uint(0, 4), Buffer.alloc(offset, 0x55), data), {
+    big: true,
+    size,
+  });
 }
 
 export const form = (type, chunks) => chunk('FORM', bytes(type, ...chunks), { big: true });
@@ -81,7 +86,9 @@ export const sine = (hz, seconds) => Math.sin(2 * Math.PI * hz * seconds);
 
 /** A 16-bit WAV with a quiet 440 Hz to keep and a loud 2 kHz to remove. */
 export function toneWav({ rate = 16000, seconds = 1, channels = 1 } = {}) {
-  const values = sampled({ rate, seconds, channels }, (t) => Math.round(3000 * sine(440, t) + 9000 * sine(2000, t)));
+  const values = sampled({ rate, seconds, channels }, (t) =>
+    Math.round(3000 * sine(440, t) + 9000 * sine(2000, t)),
+  );
   return wav({ rate, channels }, ints(values, 2));
 }
 
@@ -89,7 +96,12 @@ export function toneWav({ rate = 16000, seconds = 1, channels = 1 } = {}) {
 export function parseWav(file) {
   const data = Buffer.from(file);
   const start = data.indexOf('data', 36) + 8;
-  const [tag, channels, rate, bits] = [data.readUInt16LE(20), data.readUInt16LE(22), data.readUInt32LE(24), data.readUInt16LE(34)];
+  const [tag, channels, rate, bits] = [
+    data.readUInt16LE(20),
+    data.readUInt16LE(22),
+    data.readUInt32LE(24),
+    data.readUInt16LE(34),
+  ];
   const samples = Array.from({ length: (8 * data.readUInt32LE(start - 4)) / bits }, (_, i) =>
     bits === 16 ? data.readInt16LE(start + 2 * i) / 32768 : data.readFloatLE(start + 4 * i),
   );

@@ -1,0 +1,143 @@
+import fc from 'fast-check';
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { memorySource } from './formats/bytes';
+import { importAudio } from './importAudio';
+import { problemLine } from './messages';
+import { unbrokenPace } from './pace';
+import { Refusal } from './problems';
+import { aiff, box, bytes, chunk, floats, fmt, form, ints, m4a, riff, wav } from './testing/files';
+
+const fail = () => Promise.reject(new Error('Cannot decode'));
+const decoderOf = (sampleRate, channels, frames) => ({
+  probe: async () => ({ sampleRate, channels, durationSec: frames / sampleRate }),
+  decode: async () => ({ sampleRate, channels, frames, samples: new Uint8Array(4 * channels * frames) }),
+});
+const open = (file, decoder = { probe: fail, decode: fail }) =>
+  importAudio(file.read ? file : memorySource(file), decoder, unbrokenPace());
+const lines = (...input) =>
+  open(...input).then(
+    () => [],
+    (error) => {
+      if (!(error instanceof Refusal)) throw error;
+      return error.problems.map(problemLine);
+    },
+  );
+const some = Buffer.alloc(64);
+
+test('each kind of bad file has its exact message', async () => {
+  for (const [file, line] of [
+    [bytes(), 'File is empty'],
+    [{ size: 9, read: fail }, 'File could not be read'],
+    [bytes('fLaC', some), 'File is FLAC, not WAV, AIFF or M4A'],
+    [bytes('hello'), 'File is not WAV, AIFF or M4A'],
+    [wav({ tag: 0x161 }, some), 'WAV encoding 0x0161 is not supported'],
+    [aiff({ code: 'MAC3' }, some), 'AIFF encoding MAC3 is not supported'],
+    [form('AIFF', []), 'AIFF file is damaged: no format chunk'],
+    [wav({ channels: 0 }, some), 'WAV file is damaged: bad format chunk'],
+    [box('ftyp', 'M4A '), 'M4A file is damaged: the recording was not finished'],
+    [m4a(), 'This device cannot decode this M4A file'],
+    [riff([fmt()]), 'Recording has no audio'],
+    [wav({ tag: 3, bits: 32 }, floats([0, NaN], 4)), 'Recording has invalid samples (NaN or infinity)'],
+  ])
+    assert.deepEqual(await lines(file), [line]);
+});
+
+test('each limit opens at its edge and is refused just past it, in every format', async () => {
+  for (const [rate, channels, frames, ...expected] of [
+    [48000, 2, 576000],
+    [48000, 1, 576001, 'Recording is 12.00002 s; limit is 12 s'],
+    [96000, 1, 1e6],
+    [96000, 1, 1e6 + 1, 'Recording has 1,000,001 frames; limit is 1,000,000 frames'],
+    [
+      7999,
+      3,
+      9,
+      'Recording has 3 channels; limit is 2',
+      'Sample rate is 7,999 Hz; it must be a whole number from 8,000 to 96,000 Hz',
+    ],
+  ]) {
+    const data = Buffer.alloc(2 * channels * frames);
+    for (const file of [wav({ rate, channels }, data), aiff({ rate, channels }, data), m4a()]) {
+      assert.deepEqual(await lines(file, decoderOf(rate, channels, frames)), expected);
+    }
+  }
+  assert.deepEqual(await lines(Buffer.concat([wav({}, some)], 25165824)), []);
+  assert.deepEqual(await lines(Buffer.concat([wav({}, some)], 25165825)), [
+    'File is 24.000001 MiB; limit is 24 MiB',
+  ]);
+});
+
+test('a 2 GiB WAV is refused with its true length after reading under 1 MiB', async () => {
+  const head = riff([fmt({ rate: 48000, channels: 2 }), chunk('data', bytes(), { size: 2 ** 31 })]);
+  let count = 0;
+  const read = async (offset, length) => {
+    count += length;
+    return Buffer.concat([head.subarray(offset)], length);
+  };
+  assert.equal(
+    (await lines({ size: head.length + 2 ** 31, read }))[0],
+    'Recording is 11,184.8 s; limit is 12 s',
+  );
+  assert.ok(count < 2 ** 20);
+});
+
+test('audio behind a million tiny chunks opens', async () => {
+  assert.deepEqual(
+    await lines(riff([Buffer.alloc(8e6, chunk('JUNK', bytes())), fmt(), chunk('data', some)])),
+    [],
+  );
+});
+
+test('integer samples of any width and byte order decode to what was encoded', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.integer(), { minLength: 1 }),
+      fc.constantFrom(2, 3, 4),
+      fc.boolean(),
+      async (words, width, big) => {
+        const values = words.map((word) => word >> (32 - 8 * width));
+        const [bits, data] = [8 * width, ints(values, width, big)];
+        for (const file of [wav({ bits, big }, data), aiff({ bits, code: big ? '' : 'sowt' }, data)]) {
+          assert.deepEqual(
+            (await open(file)).pcm.channels[0],
+            Float32Array.from(values, (value) => value / 2 ** (bits - 1)),
+          );
+        }
+      },
+    ),
+    { seed: 1 },
+  ));
+
+test('a cut or changed file ends in a message or in finite samples', () => {
+  const data = Buffer.alloc(272, 'audio');
+  const valid = [
+    wav({}, data),
+    wav({ tag: 3, bits: 32, validBits: 32 }, data),
+    wav({ tag: 17, bits: 4, align: 36 }, data),
+    aiff({ channels: 2, bits: 24 }, data),
+    aiff({ code: 'ima4' }, data),
+    m4a(),
+  ];
+  const changes = fc.array(fc.tuple(fc.nat(70), fc.nat(255)), { maxLength: 4 });
+  return fc.assert(
+    fc.asyncProperty(fc.constantFrom(...valid), changes, fc.nat(900), async (original, edits, length) => {
+      const file = Uint8Array.from(original.subarray(0, length));
+      for (const [at, value] of edits) file[at] = value;
+      const result = await open(file).catch((error) => error);
+      if (result instanceof Refusal)
+        assert.doesNotMatch(
+          result.problems.map(problemLine).join() || 'undefined',
+          /undefined|Infinity|e\+\d+ (s|Hz)/,
+        );
+      else
+        assert.ok(
+          result.pcm.channels.every(
+            (channel) => channel.length <= 2 * file.length && channel.every(Number.isFinite),
+          ),
+        );
+    }),
+    { seed: 1, numRuns: Number(process.env.FUZZ_RUNS ?? 3000) },
+  );
+});
