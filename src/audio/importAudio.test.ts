@@ -38,6 +38,29 @@ test('each kind of bad file has its exact message', async () => {
     [wav({ channels: 0 }, some), 'WAV file is damaged: bad format chunk'],
     [box('ftyp', 'M4A '), 'M4A file is damaged: the recording was not finished'],
     [m4a(), 'This device cannot decode this M4A file'],
+    ...Object.entries({
+      MP3: '\xff\xfb',
+      AAC: '\xff\xf1',
+      Ogg: 'OggS',
+      WebM: '\x1aE\xdf\xa3',
+      CAF: 'caff',
+      AMR: '#!AMR',
+      ZIP: 'PK\x03\x04',
+    }).map(([name, start]) => [bytes(start, some), `File is ${name}, not WAV, AIFF or M4A`]),
+    ...Object.entries({ MP3: 0x55, GSM: 0x31, 'MS ADPCM': 2 }).map(([name, tag]) => [
+      wav({ tag, bits: 0 }, some),
+      `WAV encoding ${name} is not supported`,
+    ]),
+    [riff([]), 'WAV file is damaged: no format chunk'],
+    [aiff({ rate: 0 }, some), 'AIFF file is damaged: bad format chunk'],
+    [
+      aiff({ rate: 8912.75 }, some),
+      'Sample rate is 8,912.75 Hz; it must be a whole number from 8,000 to 96,000 Hz',
+    ],
+    [
+      wav({ rate: 96001 }, some),
+      'Sample rate is 96,001 Hz; it must be a whole number from 8,000 to 96,000 Hz',
+    ],
     [riff([fmt()]), 'Recording has no audio'],
     [wav({ tag: 3, bits: 32 }, floats([0, NaN], 4)), 'Recording has invalid samples (NaN or infinity)'],
   ])
@@ -140,4 +163,17 @@ test('a cut or changed file ends in a message or in finite samples', () => {
     }),
     { seed: 1, numRuns: Number(process.env.FUZZ_RUNS ?? 3000) },
   );
+});
+
+test('AIFF and M4A have the same size limit, to the byte', async () => {
+  for (const file of [aiff({}, some), m4a()]) {
+    const padded = (size) => lines(Buffer.concat([file], size), decoderOf(8000, 1, 32));
+    assert.deepEqual(await padded(25165824), []);
+    assert.deepEqual(await padded(25165825), ['File is 24.000001 MiB; limit is 24 MiB']);
+  }
+});
+
+test('a file that ends early opens with a notice', async () => {
+  const file = wav({}, Buffer.alloc(2 * 8000 * 4)).subarray(0, 44 + 2 * 25600 + 1);
+  assert.deepEqual((await open(file)).notices, ['File ends early; opened the first 3.2 s']);
 });

@@ -161,3 +161,22 @@ test('the study has headroom, and its revised spectrogram equals a whole new one
     0,
   );
 });
+
+test('one region over everything scales every sample, and the order of regions does not matter', async () => {
+  const source = noise(9001, 3);
+  const whole = await render(44100, [source], [cut(0, 9001 / 44100, 0, 22050, -20)]);
+  assert.ok(
+    distance(
+      whole.processed.channels[0],
+      source.map((value) => value * 0.1),
+    ) <= 1e-6,
+  );
+  const cuts = Array.from({ length: 8 }, (_, i) =>
+    cut(0.01 * i, 0.1 + 0.01 * i, 300 * i, 4000 + 300 * i, -6 - i),
+  );
+  const [forward, backward] = [
+    await render(44100, [source], cuts),
+    await render(44100, [source], cuts.toReversed()),
+  ];
+  assert.ok(distance(forward.processed.channels[0], backward.processed.channels[0]) <= 1e-6);
+});

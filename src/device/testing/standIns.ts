@@ -1,0 +1,69 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+
+import { collectBytes, memorySource } from '@/src/audio/formats/bytes';
+
+const sourceOf = (bytes) => ({ ...memorySource(bytes), text: async () => Buffer.from(bytes).toString() });
+const JPEG_HEADER = Uint8Array.of(0xff, 0xd8, 0xff, 0xc0, 0, 17, 8, 0, 9, 0, 16, 3);
+
+/** A device in memory. After `writesLeft` writes, or past `quota` bytes of files, every write fails. */
+export function standInDevice() {
+  const disk = {
+    keys: new Map(),
+    documents: new Map(),
+    cache: new Map(),
+    quota: Infinity,
+    writesLeft: Infinity,
+  };
+  const spend = () => {
+    if (disk.writesLeft-- <= 0) throw new Error('Write refused');
+  };
+  const fileStore = (files) => ({
+    open: async (path) => (files.has(path) ? sourceOf(files.get(path)) : null),
+    list: async (folder) => [...files.keys()].filter((path) => path.startsWith(`${folder}/`)),
+    uri: async (path) => path,
+    async write(path, produce) {
+      spend();
+      const bytes = await collectBytes(produce);
+      const used = [...disk.documents.values(), ...disk.cache.values(), bytes].reduce(
+        (sum, file) => sum + file.length,
+        0,
+      );
+      if (used > disk.quota) throw new Error('Disk full');
+      files.set(path, bytes);
+    },
+    async remove(path) {
+      spend();
+      for (const key of files.keys()) if (`${key}/`.startsWith(`${path}/`)) files.delete(key);
+    },
+  });
+  const undecodable = () => Promise.reject(new Error('Cannot decode'));
+  const device = {
+    disk,
+    /** What the picker gives next; null is a cancel. */
+    picked: null,
+    pickFile: async () =>
+      device.picked && {
+        name: device.picked.name,
+        source: sourceOf(device.picked.bytes),
+        release: async () => {},
+      },
+    keyValue: {
+      getItem: async (key) => disk.keys.get(key) ?? null,
+      setItem: async (key, value) => void (spend(), disk.keys.set(key, value)),
+      removeItem: async (key) => void (spend(), disk.keys.delete(key)),
+    },
+    documents: fileStore(disk.documents),
+    cache: fileStore(disk.cache),
+    m4a: { probe: undecodable, decode: undecodable },
+    share: () => Promise.reject(new Error('Sharing is unavailable')),
+    loadFont: async () =>
+      readFileSync(require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf')),
+    drawPlotImage: () => ({ png: JPEG_HEADER, jpeg: JPEG_HEADER }),
+    newId: randomUUID,
+    sha256: async (text) => createHash('sha256').update(text).digest('hex'),
+    haptic: () => {},
+    pause: () => new Promise(setImmediate),
+  };
+  return device;
+}
