@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { memorySource } from '@/src/audio/formats/bytes';
 import { problemLine } from '@/src/audio/messages';
 import { unbrokenPace } from '@/src/audio/pace';
-import { toneWav } from '@/src/audio/testing/files';
+import { toneWav, wav } from '@/src/audio/testing/files';
 import { nameFromFile, nameOfCopy } from './names';
 import { importProjectFile } from './projectFile';
 import { readTypedNumber } from './typedNumber';
@@ -88,4 +88,23 @@ test('numbers are read as people type them, or refused with the cause', () => {
 test('names are cut to 60 characters without splitting one', () => {
   assert.equal(nameFromFile(`${'👩‍🔬'.repeat(70)}.wav`), '👩‍🔬'.repeat(60));
   assert.equal(nameOfCopy('x'.repeat(60)), `${'x'.repeat(55)} copy`);
+});
+
+test('the embedded source has the same limits, to the frame and to the byte', async () => {
+  for (const [sampleRate, frames, size, line] of [
+    [8000, 96000],
+    [8000, 96001, undefined, 'Recording is 12.0001 s; limit is 12 s'],
+    [96000, 1e6, 25165824],
+    [96000, 1e6 + 1, undefined, 'Recording has 1,000,001 frames; limit is 1,000,000 frames'],
+    [8000, 96000, 25165825, 'File is 24.000001 MiB; limit is 24 MiB'],
+  ]) {
+    const sourceBase64 = Buffer.concat([wav({ rate: sampleRate }, Buffer.alloc(2 * frames))], size).toString(
+      'base64',
+    );
+    const expected = line ? ['Project file is invalid: sourceBase64', line] : [];
+    assert.deepEqual(
+      await lines(JSON.stringify({ ...version1, sampleRate, frames, sourceBase64 })),
+      expected,
+    );
+  }
 });
